@@ -1,0 +1,38 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+  'lucide-react-native',
+  'standard-navigation',
+];
+
+const app = {
+  displayName: 'app',
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  testMatch: [
+    '<rootDir>/src/**/*.test.{ts,tsx}',
+    '<rootDir>/dev/preview/**/*.test.{ts,tsx}',
+    '<rootDir>/test/{acceptance,app}/**/*.test.{ts,tsx}',
+  ],
+  transform: {'\\.mjs$': 'babel-jest'},
+  transformIgnorePatterns: [
+    `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+  ],
+};
+
+const node = {
+  displayName: 'node',
+  testMatch: [
+    '<rootDir>/{contract,server,scripts}/**/*.test.ts',
+    '<rootDir>/test/browser/**/*.test.ts',
+  ],
+};
+
+module.exports = {
+  projects: [app, node],
+  testTimeout: 60_000,
+};
