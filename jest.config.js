@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
@@ -28,11 +30,15 @@ const node = {
   displayName: 'node',
   testMatch: [
     '<rootDir>/{contract,server,scripts}/**/*.test.ts',
-    '<rootDir>/test/browser/**/*.test.ts',
+    '<rootDir>/test/{browser,server}/**/*.test.ts',
   ],
 };
 
 module.exports = {
   projects: [app, node],
+  globalSetup: './test/support/globalSetup.ts',
+  globalTeardown: './test/support/globalTeardown.ts',
+  // Each worker runs a server, and PostgreSQL allows 100 connections by default.
+  maxWorkers: Math.min(3, availableParallelism()),
   testTimeout: 60_000,
 };

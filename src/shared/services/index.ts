@@ -1,0 +1,10 @@
+export type * from './device';
+export type * from './images';
+export type * from './location';
+export type * from './mapView';
+export type * from './notifications';
+export type * from './permissions';
+export type * from './pushChannel';
+export type * from './storage';
+export type * from './unsubscribe';
+export * from './services';
