@@ -88,6 +88,10 @@ module.exports = defineConfig(
     },
   },
   {files: ['**/*.js'], languageOptions: {globals: globals.node}},
+  {
+    files: ['server/src/tracking/page/*.js'],
+    languageOptions: {globals: globals.browser},
+  },
   {files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended]},
   {
     files: ['**/*.{ts,tsx}'],

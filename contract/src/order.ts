@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {pointSchema} from './geo';
-import {amountSchema, currencySchema} from './money';
+import {amountSchema, currencySchema, type Money} from './money';
 import {idSchema} from './text';
 import {vehicleTypeSchema} from './vehicle';
 
@@ -60,3 +60,7 @@ export const orderSummarySchema = z.object({
   payoutAmount: amountSchema,
   currency: currencySchema,
 });
+
+export function payoutOf(order: z.infer<typeof orderSummarySchema>): Money {
+  return {amount: order.payoutAmount, currency: order.currency};
+}

@@ -3,12 +3,7 @@ import {Client} from 'pg';
 import {databaseUrl} from '../../dev/database';
 import {startServerProcess} from '../../dev/serverProcess';
 import {backend, setUpBackend, sql} from '../support/backend';
-import {
-  anOnlineDriver,
-  aPendingDriver,
-  ping,
-  setDriverStatus,
-} from '../support/drivers';
+import {anOnlineDriver, aPendingDriver, ping} from '../support/drivers';
 import {eventually} from '../support/eventually';
 import {client, refusal} from '../support/http';
 import {followFeed, listenForPushes} from '../support/listeners';

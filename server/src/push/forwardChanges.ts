@@ -57,16 +57,24 @@ export function forwardChanges(
     background.run('Closing sockets', () => phones.closeRevoked(accountId));
   }
 
-  changes.on('order_changed', ({id, from, to, offeredBefore, accountId}) => {
+  changes.on('order_changed', ({id, from, to, offeredBefore}) => {
     if (to === 'offered') {
       (offeredBefore ? announceRepeated : announceNew)(id);
     } else if (from === 'offered' && to !== 'open') {
       // A round that merely ran out needs no event: phones count it down themselves.
       announceGone(id);
-    } else if (accountId && to === 'cancelled' && from !== to) {
-      phones.send(accountId, {type: 'cancelled', orderId: id});
-    } else if (accountId && (to === 'failed' || from === to)) {
+    }
+  });
+
+  changes.on('order_changed', ({id, from, to, accountId}) => {
+    if (!accountId) {
+      return;
+    }
+    // Accepting is among them because its reply may never have reached the phone.
+    if (from === to || to === 'failed' || to === 'accepted') {
       phones.send(accountId, {type: 'changed'});
+    } else if (to === 'cancelled') {
+      phones.send(accountId, {type: 'cancelled', orderId: id});
     }
   });
 
