@@ -4,18 +4,18 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type {Job} from '@waybill/contract';
+
 export type Routes = {
-  SignIn: undefined;
-  Onboarding: undefined;
-  PendingApproval: undefined;
+  /** Onboarding, Pending Approval or Home, by how far the driver has come. */
+  Start: undefined;
   EditDetails: {part: 'personal' | 'vehicle' | 'application'};
-  Home: undefined;
   ActiveJobs: undefined;
   JobDetail: {jobId: string};
   PickupBatch: {pickupPointId: string};
   Signature: {jobId: string};
   History: undefined;
-  HistoryDetail: {jobId: string};
+  HistoryDetail: {job: Job};
   Profile: undefined;
   Support: undefined;
 };

@@ -7,4 +7,4 @@ export type * from './permissions';
 export type * from './pushChannel';
 export type * from './storage';
 export type * from './unsubscribe';
-export * from './services';
+export type * from './services';

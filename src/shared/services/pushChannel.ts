@@ -1,7 +1,7 @@
 import type {PushEvent} from '@waybill/contract';
 import type {Unsubscribe} from './unsubscribe';
 
-export type ChannelEvent = PushEvent | {type: 'channel_up' | 'channel_down'};
+export type ChannelEvent = PushEvent | {type: 'channel'; up: boolean};
 
 export interface PushChannel {
   /** The channel closes when its last handler leaves. */

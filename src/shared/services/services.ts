@@ -1,4 +1,4 @@
-import {createRequiredContext} from '@/shared/lib/createRequiredContext';
+import type {Metrics} from 'react-native-safe-area-context';
 import type {
   Battery,
   Connectivity,
@@ -19,6 +19,8 @@ export interface Services {
   apiUrl: string;
   /** The phone's own clock, in epoch milliseconds. It may be wrong: see `ServerClock`. */
   phoneTime(): number;
+  /** The safe areas at launch, which spare the first frame a wait for layout. */
+  windowMetrics: Metrics | null;
   tokenStore: TokenStore;
   storage: KeyValueStorage;
   files: Files;
@@ -36,6 +38,3 @@ export interface Services {
   pushChannel: PushChannel;
   MapView: MapView;
 }
-
-export const [ServicesProvider, useServices] =
-  createRequiredContext<Services>('Services');

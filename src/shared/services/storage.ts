@@ -9,15 +9,14 @@ export interface TokenStore {
 export interface KeyValueStorage {
   keys(): Promise<string[]>;
   get(key: string): Promise<string | null>;
-  /** Writes all of the values or none. */
-  setMany(values: Record<string, string>): Promise<void>;
+  set(key: string, value: string): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
 }
 
 /** Permanent files, known by name alone because their folder can move. */
 export interface Files {
+  names(): Promise<string[]>;
   writeBase64(name: string, base64: string): Promise<void>;
   readBase64(name: string): Promise<string>;
-  /** Succeeds when the file is already gone. */
   remove(name: string): Promise<void>;
 }
