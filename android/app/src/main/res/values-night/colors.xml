@@ -1,0 +1,3 @@
+<resources>
+    <color name="splash">#8A263C</color>
+</resources>
