@@ -1,20 +1,23 @@
-const {existsSync} = require('node:fs');
+const settings = require('./appSettings');
 
-if (existsSync(`${__dirname}/.env`)) {
-  process.loadEnvFile(`${__dirname}/.env`);
-}
-
-module.exports = {
-  presets: ['module:@react-native/babel-preset'],
-  plugins: [
-    // Only these two reach the bundle, whatever else `.env` holds.
-    [
-      'transform-inline-environment-variables',
-      {include: ['WAYBILL_API_URL', 'YANDEX_MAPKIT_KEY']},
+module.exports = api => {
+  if (
+    api.env('production') &&
+    !settings.WAYBILL_API_URL?.startsWith('https://')
+  ) {
+    throw new Error('A release needs an https:// WAYBILL_API_URL in .env.');
+  }
+  return {
+    presets: ['module:@react-native/babel-preset'],
+    plugins: [
+      [
+        'transform-inline-environment-variables',
+        {include: Object.keys(settings)},
+      ],
+      ['module-resolver', {alias: {'@': `${__dirname}/src`}}],
+      // zod uses `export * as`, which the preset leaves alone.
+      '@babel/plugin-transform-export-namespace-from',
+      'react-native-worklets/plugin',
     ],
-    ['module-resolver', {alias: {'@': `${__dirname}/src`}}],
-    // zod uses `export * as`, which the preset leaves alone.
-    '@babel/plugin-transform-export-namespace-from',
-    'react-native-worklets/plugin',
-  ],
+  };
 };

@@ -27,6 +27,7 @@ export type PushEvent = z.infer<typeof pushEventSchema>;
 
 export const pushMessageSchema = z.union([
   pushEventSchema,
-  z.object({type: z.enum(['ready', 'heartbeat'])}),
+  z.object({type: z.literal('ready')}),
+  z.object({type: z.literal('heartbeat')}),
 ]);
 export type PushMessage = z.infer<typeof pushMessageSchema>;

@@ -1,5 +1,6 @@
 import {createStore, type StoreApi} from 'zustand';
 import {ignore} from '@/shared/lib/ignore';
+import {createTurns} from '@/shared/lib/turns';
 import {
   isSetAside,
   jobIdOf,
@@ -38,7 +39,7 @@ export function createStepQueue({
     steps: shelf.found.filter(entry => entry.kind !== 'ping'),
   }));
   const steps = () => store.getState().steps;
-  let lastSave: Promise<unknown> = Promise.resolve();
+  const inTurn = createTurns();
 
   async function save(payload: Step, pngBase64?: string): Promise<void> {
     const {status} = payload.report;
@@ -92,11 +93,7 @@ export function createStepQueue({
     store,
 
     // One save at a time, so that a second tap finds the first one's entry.
-    add(step, pngBase64) {
-      const saved = lastSave.then(() => save(step, pngBase64));
-      lastSave = saved.catch(ignore);
-      return saved;
-    },
+    add: (step, pngBase64) => inTurn(() => save(step, pngBase64)),
 
     nextEntries: () =>
       [...new Set(steps().map(jobIdOf))]

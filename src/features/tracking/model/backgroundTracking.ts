@@ -1,4 +1,4 @@
-import {ignore} from '@/shared/lib/ignore';
+import {createTurns} from '@/shared/lib/turns';
 import type {
   BackgroundListener,
   GpsPace,
@@ -18,10 +18,7 @@ export function createBackgroundTracking(
   listener: BackgroundListener,
 ): BackgroundTracking {
   // In turn, so that a slow start cannot outlive the stop that followed it.
-  let lastChange: Promise<unknown> = Promise.resolve();
-  function inTurn(change: () => unknown): void {
-    lastChange = lastChange.then(change).catch(ignore);
-  }
+  const inTurn = createTurns();
 
   return {
     start(pace, notice) {
