@@ -27,6 +27,7 @@ import {ticketRoute} from './support/routes';
 import {trackingRoutes} from './tracking/routes';
 
 const MAX_BODY_BYTES = 300 * 1024;
+const SHUTDOWN_GRACE_MS = 3000;
 
 export interface ServerParts extends Pick<
   Context,
@@ -95,6 +96,13 @@ export async function buildServer({
     background.every(1000, 'Sending mail', () => sendQueuedMail(context));
     background.every(60_000, 'Purging', () => purgeOldData(context));
     runOfferRounds(context);
+  });
+  server.addHook('preClose', async () => {
+    // Closing would wait for ever on a connection that never sends a request, such as a browser's spare one.
+    setTimeout(
+      () => server.server.closeAllConnections(),
+      SHUTDOWN_GRACE_MS,
+    ).unref();
   });
   server.addHook('onClose', async () => {
     await background.stop();

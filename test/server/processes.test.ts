@@ -1,4 +1,6 @@
 import {spawnSync} from 'node:child_process';
+import {once} from 'node:events';
+import {connect} from 'node:net';
 import {Client} from 'pg';
 import {databaseUrl} from '../../dev/database';
 import {startServerProcess} from '../../dev/serverProcess';
@@ -144,11 +146,12 @@ describe('when the database goes away', () => {
   });
 });
 
-test('a process stops cleanly with a socket and a stream open', async () => {
+test('a process stops cleanly with a socket, a stream and a silent connection open', async () => {
   const server = await startServerProcess(backend.settings);
   const driver = await anOnlineDriver();
   await listenForPushes(driver, server.url);
   await followFeed(await aJob(driver), server.url);
+  await once(connect(Number(new URL(server.url).port), '127.0.0.1'), 'connect');
 
   expect(await server.stop()).toBe(0);
 });

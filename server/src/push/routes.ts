@@ -16,7 +16,12 @@ export async function pushRoute(
   server: Server,
   context: Context,
 ): Promise<void> {
-  await server.register(websocket, {options: {maxPayload: 1024}});
+  await server.register(websocket, {
+    options: {maxPayload: 1024},
+    // A polite close would wait half a minute for any phone that is out of reach.
+    preClose: async () =>
+      server.websocketServer.clients.forEach(socket => socket.terminate()),
+  });
 
   const phones = createPhones(context.findSession);
   forwardChanges(context, phones);
