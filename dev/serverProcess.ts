@@ -4,7 +4,7 @@ import {once} from 'node:events';
 import {join} from 'node:path';
 import {createInterface} from 'node:readline';
 
-export interface ServerProcess {
+export interface RunningScript {
   url: string;
   pid: number | undefined;
   /** Asks it to stop, as a supervisor would, and returns its exit code. */
@@ -20,21 +20,21 @@ const LOOPBACK_SETTINGS = {
   ROUTING_URL: '',
 };
 
-/** Runs the production entry point on a free port, for tests and benchmarks. */
-export async function startServerProcess(
-  settings: {DATABASE_URL: string; SMTP_URL: string},
-  entry = 'server/src/main.ts',
-): Promise<ServerProcess> {
+/** Runs a script as its own process, and resolves with the first address that it prints. */
+export async function startScript(
+  entry: string,
+  settings: Record<string, string>,
+): Promise<RunningScript> {
   const child = spawn(process.execPath, ['--import', 'tsx', entry], {
     cwd: join(__dirname, '..'),
-    env: {...process.env, ...LOOPBACK_SETTINGS, ...settings},
+    env: {...process.env, ...settings},
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');
 
   const url = await new Promise<string>((resolve, reject) => {
     createInterface(child.stdout).on('line', line => {
-      const address = /listening at (http:[^"\s]+)/.exec(line)?.[1];
+      const address = /http:\/\/[\d.:]+/.exec(line)?.[0];
       if (address) {
         resolve(address);
       }
@@ -54,4 +54,12 @@ export async function startServerProcess(
       return child.exitCode;
     },
   };
+}
+
+/** The production entry point on a free port, for tests and benchmarks. */
+export function startServerProcess(settings: {
+  DATABASE_URL: string;
+  SMTP_URL: string;
+}): Promise<RunningScript> {
+  return startScript('server/src/main.ts', {...LOOPBACK_SETTINGS, ...settings});
 }

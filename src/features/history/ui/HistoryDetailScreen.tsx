@@ -72,7 +72,7 @@ export function HistoryDetailScreen({
 
 const useStyles = themedStyles(colors => ({
   signature: {
-    height: 240,
+    height: 320,
     borderRadius: radii.field,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useDriver} from '@/entities/driver/model/driverQuery';
 import {useOffersQuery} from '@/entities/offer/model/offersQuery';
 import {positionSlice} from '@/entities/position/model/position';
 import {useOnline} from '@/entities/shift/model/shift';
@@ -8,13 +9,16 @@ import {useDevice} from '@/shared/runtime/runtime';
 import {EmptyState, NoDataYet} from '@/shared/ui';
 import {PowerIcon, RadarIcon, WifiOffIcon} from '@/shared/ui/icons';
 
-export function NoOffers(): ReactElement {
+export function NoOffers(): ReactElement | null {
   const {t} = useTranslation();
   const online = useOnline();
   const connected = useDevice('connected');
   const located = useSlice(positionSlice, ({fix}) => fix !== null);
   const query = useOffersQuery();
 
+  if (useDriver()?.status === 'suspended') {
+    return null;
+  }
   if (!online) {
     return (
       <EmptyState
