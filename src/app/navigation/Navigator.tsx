@@ -3,14 +3,16 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {HistoryDetailScreen} from '@/features/history/ui/HistoryDetailScreen';
 import {HistoryScreen} from '@/features/history/ui/HistoryScreen';
 import {ActiveJobsScreen} from '@/features/jobs/ui/ActiveJobsScreen';
 import {JobDetailScreen} from '@/features/jobs/ui/JobDetailScreen';
 import {PickupBatchScreen} from '@/features/jobs/ui/PickupBatchScreen';
+import {useNotificationTaps} from '@/features/live-updates/model/useNotificationTaps';
 import {EditDetailsScreen} from '@/features/onboarding/ui/EditDetailsScreen';
 import {ProfileScreen} from '@/features/profile/ui/ProfileScreen';
 import {SignatureScreen} from '@/features/signature/ui/SignatureScreen';
@@ -25,8 +27,15 @@ const Stack = createNativeStackNavigator<Routes>();
 
 export function Navigator(): ReactElement {
   const {dark} = useTheme();
+  const navigation = useNavigationContainerRef<Routes>();
+  const [ready, setReady] = useState(false);
+  useNotificationTaps(ready ? navigation : null);
+
   return (
-    <NavigationContainer theme={dark ? DarkTheme : DefaultTheme}>
+    <NavigationContainer
+      ref={navigation}
+      onReady={() => setReady(true)}
+      theme={dark ? DarkTheme : DefaultTheme}>
       <PortalProvider>
         <UnderHeader value={<StatusStrips />}>
           <Stack.Navigator screenOptions={{headerShown: false}}>

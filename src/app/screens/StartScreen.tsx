@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useDriverQuery} from '@/entities/driver/model/driverQuery';
 import {PendingApprovalScreen} from '@/features/approval/ui/PendingApprovalScreen';
-import {useNotificationTaps} from '@/features/live-updates/model/useNotificationTaps';
 import {OnboardingScreen} from '@/features/onboarding/ui/OnboardingScreen';
 import {NoDataYet, Screen} from '@/shared/ui';
 import {HomeScreen} from './HomeScreen';
@@ -10,7 +9,6 @@ import {HomeScreen} from './HomeScreen';
 export function StartScreen(): ReactElement {
   const query = useDriverQuery();
   const driver = query.data;
-  useNotificationTaps();
 
   if (driver === undefined) {
     return (

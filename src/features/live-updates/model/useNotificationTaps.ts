@@ -1,20 +1,24 @@
+import type {NavigationContainerRef} from '@react-navigation/native';
 import {useEffect} from 'react';
-import {useAppNavigation} from '@/shared/navigation/routes';
+import type {Routes} from '@/shared/navigation/routes';
 import {useServices} from '@/shared/runtime/runtime';
 
-export function useNotificationTaps(): void {
+/** Pass null until the navigator is ready, or the tap that launched the app would be lost. */
+export function useNotificationTaps(
+  navigation: NavigationContainerRef<Routes> | null,
+): void {
   const {notifications} = useServices();
-  const navigation = useAppNavigation();
 
-  useEffect(
-    () =>
-      notifications.onOpen(topic => {
-        navigation.navigate(
-          topic === 'jobs' ? 'ActiveJobs' : 'Start',
-          undefined,
-          {pop: true},
-        );
-      }),
-    [notifications, navigation],
-  );
+  useEffect(() => {
+    if (!navigation) {
+      return;
+    }
+    return notifications.onOpen(topic => {
+      navigation.navigate(
+        topic === 'jobs' ? 'ActiveJobs' : 'Start',
+        undefined,
+        {pop: true},
+      );
+    });
+  }, [notifications, navigation]);
 }
