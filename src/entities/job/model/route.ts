@@ -7,6 +7,8 @@ import {
 } from '@waybill/contract';
 import {batchesOf, type Batch} from './batches';
 
+const WAYS_KEPT = 24;
+
 export interface Stop extends Point {
   id: string;
   kind: StopKind;
@@ -42,33 +44,39 @@ export function remainingStops(jobs: Job[]): Stop[] {
   return possibleStops(jobs).flatMap(stop => [stop, ...stop.opens]);
 }
 
-export function routeLengthM(from: Point, route: Point[]): number {
-  return route.reduce(
-    (sum, stop, index) => sum + haversineM(route[index - 1] ?? from, stop),
-    0,
-  );
+interface Way {
+  stops: Stop[];
+  lengthM: number;
+  /** Where it could go next. */
+  possible: Stop[];
 }
 
-function smallest<Item>(
-  items: Item[],
-  measure: (item: Item) => number,
-): Item | undefined {
-  const measures = items.map(measure);
-  return items[measures.indexOf(Math.min(...measures))];
-}
-
-function alwaysToNearest(first: Stop, possible: Stop[]): Stop[] {
-  const rest = [...possible.filter(stop => stop !== first), ...first.opens];
-  const nearest = smallest(rest, stop => haversineM(first, stop));
-  return nearest ? [first, ...alwaysToNearest(nearest, rest)] : [first];
+function shortestContinuations(from: Point, ways: Way[]): Way[] {
+  return ways
+    .flatMap(way =>
+      way.possible.map(next => ({
+        way,
+        next,
+        lengthM: way.lengthM + haversineM(way.stops.at(-1) ?? from, next),
+      })),
+    )
+    .sort((a, b) => a.lengthM - b.lengthM)
+    .slice(0, WAYS_KEPT)
+    .map(({way, next, lengthM}) => ({
+      stops: [...way.stops, next],
+      lengthM,
+      possible: [...way.possible.filter(stop => stop !== next), ...next.opens],
+    }));
 }
 
 /**
- * A short way through all remaining stops, each pickup before its drops: tries
- * every possible first stop, goes on to the nearest each time, and keeps the shortest.
+ * A short way through all remaining stops, each pickup before its drops. It is a
+ * beam search: ways grow by one stop at a time, and only the shortest few are kept.
  */
 export function planRoute(from: Point, jobs: Job[]): Stop[] {
-  const possible = possibleStops(jobs);
-  const routes = possible.map(first => alwaysToNearest(first, possible));
-  return smallest(routes, route => routeLengthM(from, route)) ?? [];
+  let ways: Way[] = [{stops: [], lengthM: 0, possible: possibleStops(jobs)}];
+  while (ways.some(way => way.possible.length > 0)) {
+    ways = shortestContinuations(from, ways);
+  }
+  return ways[0]?.stops ?? [];
 }
