@@ -14,7 +14,7 @@ module.exports = api => {
         'transform-inline-environment-variables',
         {include: Object.keys(settings)},
       ],
-      ['module-resolver', {alias: {'@': `${__dirname}/src`}}],
+      ['module-resolver', {cwd: __dirname, alias: {'@': './src'}}],
       // zod uses `export * as`, which the preset leaves alone.
       '@babel/plugin-transform-export-namespace-from',
       'react-native-worklets/plugin',

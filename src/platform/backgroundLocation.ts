@@ -2,11 +2,11 @@ import type {EventSubscription} from 'react-native';
 import {ignore} from '@/shared/lib/ignore';
 import type {BackgroundLocation, GpsPace} from '@/shared/services';
 import {PACES, toFix} from './gps';
-import native from './native/NativeBackgroundLocation';
+import type {Spec} from './native/NativeBackgroundLocation';
 
 const TICK_MS = 5000;
 
-export function createBackgroundLocation(): BackgroundLocation {
+export function createBackgroundLocation(native: Spec): BackgroundLocation {
   let subscriptions: EventSubscription[] = [];
 
   function unsubscribe(): void {

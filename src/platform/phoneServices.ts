@@ -7,6 +7,7 @@ import {createConnectivity} from './connectivity';
 import {files} from './files';
 import {createForegroundLocation} from './foregroundLocation';
 import {createYandexMap} from './map/yandexMap';
+import NativeBackgroundLocation from './native/NativeBackgroundLocation';
 import {createNotifications} from './notifications';
 import {permissions} from './permissions';
 import {photoPicker} from './photoPicker';
@@ -30,7 +31,7 @@ export function createPhoneServices(settings: {
     storage: createStorage(),
     files,
     location: createForegroundLocation(),
-    backgroundLocation: createBackgroundLocation(),
+    backgroundLocation: createBackgroundLocation(NativeBackgroundLocation),
     permissions,
     connectivity,
     visibility,

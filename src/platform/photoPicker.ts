@@ -23,11 +23,11 @@ async function pick(source: PhotoSource): Promise<PhotoResult> {
     return {outcome: 'cancelled'};
   }
   // Android cannot upload a file part that has no type.
-  const {uri, fileSize, type = 'image/jpeg'} = assets?.[0] ?? {};
+  const {uri, type = 'image/jpeg'} = assets?.[0] ?? {};
   if (!uri) {
     return {outcome: errorCode === 'permission' ? 'denied' : 'failed'};
   }
-  if ((fileSize ?? (await stat(uri)).size) > MAX_LICENCE_PHOTO_BYTES) {
+  if ((await stat(uri)).size > MAX_LICENCE_PHOTO_BYTES) {
     return {outcome: 'tooLarge'};
   }
   return {

@@ -1,24 +1,20 @@
-import en from 'i18n-iso-countries/langs/en.json';
-import es from 'i18n-iso-countries/langs/es.json';
-import ru from 'i18n-iso-countries/langs/ru.json';
+import en from 'cldr-localenames-full/main/en/territories.json';
+import es from 'cldr-localenames-full/main/es/territories.json';
+import ru from 'cldr-localenames-full/main/ru/territories.json';
 import {getCountries} from 'libphonenumber-js';
 import type {Language} from './i18n';
 
 // Hermes has no Intl.DisplayNames.
-const NAMES: Record<Language, Record<string, string | string[]>> = {
-  en: en.countries,
-  es: es.countries,
-  ru: ru.countries,
+const NAMES: Record<Language, Record<string, string>> = {
+  en: en.main.en.localeDisplayNames.territories,
+  es: es.main.es.localeDisplayNames.territories,
+  ru: ru.main.ru.localeDisplayNames.territories,
 };
 
 export interface Country {
   code: string;
   name: string;
   searchText: string;
-}
-
-function namesOf(code: string, language: string): string[] {
-  return [NAMES[language as Language][code] ?? []].flat();
 }
 
 function searchable(text: string): string {
@@ -33,7 +29,7 @@ export function countryName(
   code: string,
   language: string,
 ): string | undefined {
-  return namesOf(code, language)[0];
+  return NAMES[language as Language][code];
 }
 
 export function listCountries(language: string): Country[] {
@@ -42,7 +38,7 @@ export function listCountries(language: string): Country[] {
     .flatMap(code => {
       const name = countryName(code, language);
       const searchText = searchable(
-        [code, ...namesOf(code, language), ...namesOf(code, 'en')].join('|'),
+        [code, name, countryName(code, 'en')].join('|'),
       );
       return name ? {code, name, searchText} : [];
     })

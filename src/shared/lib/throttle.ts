@@ -13,38 +13,39 @@ export function throttle(
   pauseMs: number,
   work: () => Promise<unknown>,
 ): Throttled {
-  let state: 'idle' | 'busy' | 'requested' | 'cancelled' = 'idle';
+  let requested = false;
+  let cancelled = false;
+  // Kept beside the timer, so that a pause also ends where timers have stalled.
+  let freeAt = 0;
   let pause: ReturnType<typeof setTimeout> | undefined;
 
   function endPause(): void {
-    if (state === 'requested') {
+    freeAt = 0;
+    if (requested) {
       run();
-    } else {
-      state = 'idle';
     }
   }
 
-  function run(): void {
-    state = 'busy';
-    work()
-      .catch(ignore)
-      .then(() => {
-        if (state !== 'cancelled') {
-          pause = setTimeout(endPause, pauseMs);
-        }
-      });
+  async function run(): Promise<void> {
+    clearTimeout(pause);
+    requested = false;
+    freeAt = Infinity;
+    await work().catch(ignore);
+    if (!cancelled) {
+      freeAt = Date.now() + pauseMs;
+      pause = setTimeout(endPause, pauseMs);
+    }
   }
 
   return {
     request() {
-      if (state === 'idle') {
+      requested = true;
+      if (Date.now() >= freeAt) {
         run();
-      } else if (state === 'busy') {
-        state = 'requested';
       }
     },
     cancel() {
-      state = 'cancelled';
+      cancelled = true;
       clearTimeout(pause);
     },
   };
