@@ -43,6 +43,9 @@ CREATE TABLE driver_positions (
   heard_at timestamptz NOT NULL DEFAULT now()
 ) WITH (fillfactor = 50);
 CREATE INDEX ON driver_positions (band);
+-- Two minutes after they are taken, statistics on this would say that nobody is
+-- live, and the planner would then pair every order with every driver.
+ALTER TABLE driver_positions ALTER heard_at SET STATISTICS 0;
 
 CREATE VIEW live_positions AS
 SELECT * FROM driver_positions WHERE heard_at > now() - interval '2 minutes';

@@ -80,3 +80,9 @@ SELECT problem, since, reference, full_name AS driver, phone AS driver_phone, de
 FROM problems
 LEFT JOIN drivers ON drivers.id = driver_id
 ORDER BY since;
+
+CREATE FUNCTION driver_with_email(typed text) RETURNS uuid LANGUAGE sql STABLE
+RETURN (
+  SELECT drivers.id FROM drivers JOIN accounts ON accounts.id = auth_user_id
+  WHERE email = lower(btrim(typed))
+);
