@@ -2,11 +2,17 @@ import {DEPOT, northOf} from '../../../../test/support/places';
 import {createPinger} from './pinger';
 
 /** Plays a drive second by second. `speedAt` gives null for a second with no fix. */
-function drive(situation, seconds, speedAt) {
+function drive(
+  situation,
+  seconds,
+  speedAt,
+  {quietWhenParked = true, isAwake = () => true} = {},
+) {
   let now = 0;
   let metres = 0;
   const pings = [];
   const pinger = createPinger({
+    quietWhenParked,
     phoneTime: () => now,
     serverTime: () => now,
     situation: () => situation,
@@ -27,7 +33,9 @@ function drive(situation, seconds, speedAt) {
         takenAt: now,
       });
     }
-    pinger.onTick();
+    if (isAwake(now / 1000)) {
+      pinger.onTick();
+    }
   }
   return pings;
 }
@@ -59,4 +67,13 @@ test('a phone that loses the GPS while moving repeats its last fix at its true a
   const pings = drive(IDLE, 3600, second => (second === 0 ? 15 : null));
 
   expect(pings.at(-1)).toEqual({sent: 600, recorded: 0});
+});
+
+test.each([
+  ['after the app has slept', {isAwake: second => second >= 300}],
+  ['on a phone that would have given more', {quietWhenParked: false}],
+])('a standing fix is not passed off as current %s', (_when, phone) => {
+  const pings = drive(IDLE, 330, second => (second === 0 ? 0 : null), phone);
+
+  expect(pings.at(-1)).toEqual({sent: 330, recorded: 0});
 });

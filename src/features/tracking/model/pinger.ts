@@ -7,8 +7,11 @@ const MOVED_M = 20;
 // Ticks come every 5 s, and one that is a hair early must not cost a whole further tick.
 const TICK_JITTER_MS = 250;
 const STANDING_MPS = 1;
+const LONGEST_GAP_MS = 60_000;
 
 interface PingerOptions {
+  /** Whether this phone stops giving fixes while it stands still. */
+  quietWhenParked: boolean;
   phoneTime(): number;
   serverTime(): number;
   situation(): {onJob: boolean; foreground: boolean};
@@ -22,6 +25,7 @@ export interface Pinger {
 }
 
 export function createPinger({
+  quietWhenParked,
   phoneTime,
   serverTime,
   situation,
@@ -44,27 +48,33 @@ export function createPinger({
     return elapsed >= SLOW_MS || (onJob && moved && elapsed >= QUICK_MS);
   }
 
-  /**
-   * A parked phone may give no fixes, so a repeated fix that was standing still
-   * counts as current. One that was moving, as into a tunnel, keeps its true age.
-   */
   function ageOf(fix: Fix): number {
-    const parked = fix === lastPing?.fix && (fix.speedMps ?? 0) < STANDING_MPS;
-    return parked ? 0 : Math.max(0, phoneTime() - fix.takenAt);
+    return Math.max(0, phoneTime() - fix.takenAt);
+  }
+
+  /**
+   * No news since a standing fix means that the phone is still there. Not so after
+   * a moving one, as into a tunnel, or after a gap in which nothing was watching.
+   */
+  function isStillParked(fix: Fix): boolean {
+    return (
+      quietWhenParked &&
+      fix === lastPing?.fix &&
+      (fix.speedMps ?? 0) < STANDING_MPS &&
+      ageOf(fix) < LONGEST_GAP_MS
+    );
   }
 
   function pingIfDue(): void {
     if (!latest || !isDue(latest) || ageOf(latest) > MAX_PING_AGE_MS) {
       return;
     }
+    if (isStillParked(latest)) {
+      latest = {...latest, takenAt: phoneTime()};
+    }
     const {lat, lng, accuracyM, speedMps} = latest;
-    send({
-      lat,
-      lng,
-      accuracyM,
-      speedMps,
-      recordedAt: new Date(serverTime() - ageOf(latest)).toISOString(),
-    });
+    const recordedAt = new Date(serverTime() - ageOf(latest)).toISOString();
+    send({lat, lng, accuracyM, speedMps, recordedAt});
     lastPing = {fix: latest, sentAt: phoneTime()};
   }
 

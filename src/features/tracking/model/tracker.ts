@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {getActiveJobs} from '@/entities/job/model/activeJobs';
 import {freshFix, recordFix} from '@/entities/position/model/position';
 import type {Account} from '@/shared/account/account';
@@ -31,6 +32,8 @@ export function createTracker(account: Account): Tracker {
     startPinging() {
       awaitFirstPosition(account);
       pinger = createPinger({
+        // Android keeps to its interval, so silence there means that location is off.
+        quietWhenParked: Platform.OS !== 'android',
         phoneTime: services.phoneTime,
         serverTime: clock.now,
         situation: () => ({
