@@ -1,4 +1,4 @@
-import {cacheDriver} from '@/entities/driver/model/driverQuery';
+import {cacheDriver, DRIVER_KEY} from '@/entities/driver/model/driverQuery';
 import {settleStep} from '@/entities/job/model/settleStep';
 import {shiftSlice} from '@/entities/shift/model/shift';
 import {settlePings} from '@/features/tracking/model/pingAnswers';
@@ -79,7 +79,8 @@ export async function openAccount(
     },
   };
 
-  if (session.signIn) {
+  const isFirstOpening = queryClient.getQueryData(DRIVER_KEY) === undefined;
+  if (session.signIn && isFirstOpening) {
     // However the last session ended, a new one starts offline.
     storeOf(shiftSlice).setState(shiftSlice.initial);
     await queue.clearPings();
