@@ -1,6 +1,7 @@
 import Fastify, {LogController} from 'fastify';
-import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
+import {validatorCompiler} from 'fastify-type-provider-zod';
 import type {Pool} from 'pg';
+import type {z} from 'zod';
 import {requireSession} from './auth/requireSession';
 import {signInRoutes, signOutRoute} from './auth/routes';
 import {createSessionFinder} from './auth/sessions';
@@ -63,7 +64,12 @@ export async function buildServer({
   };
 
   server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
+  // Parsing drops what the contract does not name. The library's serializer encodes, which walks a reply twice.
+  server.setSerializerCompiler<z.ZodType>(
+    ({schema}) =>
+      reply =>
+        JSON.stringify(schema.parse(reply)),
+  );
   server.setErrorHandler(answerErrors);
   server.setNotFoundHandler((_request, reply) =>
     reply

@@ -1,7 +1,11 @@
 import type {ErrorCode} from '@waybill/contract';
-import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+import type {
+  FastifyError,
+  FastifyReply,
+  FastifyRequest,
+  FastifySchemaValidationError,
+} from 'fastify';
 import {DatabaseError} from 'pg';
-import {ZodError} from 'zod';
 import {DatabaseUnavailable} from '../database/database';
 import {Refusal} from './refusal';
 
@@ -19,11 +23,11 @@ const CODE_BY_GUARD: Record<string, ErrorCode> = {
 
 const MAX_FAULTS_NAMED = 5;
 
-function invalid(faults: {field: string; message?: string}[]): Refusal {
-  const named = faults
-    .slice(0, MAX_FAULTS_NAMED)
-    .map(({field, message}) => `${field || 'body'}: ${message}`);
-  return new Refusal('bad_request', named.join('; '));
+function nameFault({
+  instancePath,
+  message,
+}: FastifySchemaValidationError): string {
+  return `${instancePath.slice(1).replaceAll('/', '.') || 'body'}: ${message}`;
 }
 
 function toRefusal(error: Error): Refusal {
@@ -41,20 +45,11 @@ function toRefusal(error: Error): Refusal {
   if (guardCode) {
     return new Refusal(guardCode, error.message);
   }
-  if (error instanceof ZodError) {
-    return invalid(
-      error.issues.map(({path, message}) => ({field: path.join('.'), message})),
-    );
-  }
 
   const {validation, statusCode = 500} = error as FastifyError;
   if (validation) {
-    return invalid(
-      validation.map(({instancePath, message}) => ({
-        field: instancePath.slice(1).replaceAll('/', '.'),
-        message,
-      })),
-    );
+    const faults = validation.slice(0, MAX_FAULTS_NAMED).map(nameFault);
+    return new Refusal('bad_request', faults.join('; '));
   }
   if (statusCode < 500) {
     const code = statusCode === 413 ? 'too_large' : 'bad_request';
