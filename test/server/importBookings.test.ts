@@ -32,7 +32,7 @@ test('books the sample as it is written', async () => {
   expect(orders).toHaveLength(5);
   expect(orders[0]).toEqual({
     booking_id: 'B-1001',
-    name: 'Nordhafen Depot',
+    name: 'Spree Lager',
     lat: 52.5383,
     drop_address: 'Kastanienallee 24',
     drop_lng: 13.4095,
@@ -85,7 +85,10 @@ test.each([
   ['weight_kg', '1\u00a0250', 1250],
   ['weight_kg', '0,125', 0.125],
   ['weight_kg', '٦.٥', 6.5],
+  ['weight_kg', '6,5 kg', 6.5],
   ['drop_lng', '13,409', 13.409],
+  ['drop_lng', '1.3409E+01', 13.409],
+  ['receiver_name', 'Zoe\u0308', 'Zoë'],
   ['receiver_phone', "'+49 (30) 23125-142", '+493023125142'],
 ])('reads %s "%s" as %j', async (column, typed, value) => {
   await run(csvOf([{...FIRST, [column]: typed}]));
@@ -186,7 +189,7 @@ test('reuses a pickup point, however its name is spaced or cased', async () => {
     csvOf([
       {
         ...SECOND,
-        pickup_name: 'NORDHAFEN  depot',
+        pickup_name: 'SPREE  lager',
         pickup_address: 'Sellerstrasse 16',
       },
     ]),

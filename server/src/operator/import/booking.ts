@@ -15,10 +15,12 @@ import type {SheetRow} from './sheet';
 const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
 
 const bookingSchema = z.object({
-  booking_id: text(1, 100).refine(
-    id => !/^\d[.,]\d+e\+\d+$/i.test(id),
-    'has been rounded by a spreadsheet: format the column as text',
-  ),
+  booking_id: text(1, 100)
+    .normalize('NFKC')
+    .refine(
+      id => !/^\d[.,]\d+e\+\d+$/i.test(id),
+      'has been rounded by a spreadsheet: format the column as text',
+    ),
   pickup_name: text(1, 200),
   pickup_address: text(1, 300),
   pickup_lat: degreesCell.pipe(latSchema),
@@ -50,6 +52,7 @@ const bookingSchema = z.object({
   ),
   currency: z
     .string()
+    .normalize('NFKC')
     .toUpperCase()
     .refine(
       code => CURRENCIES.has(code),
@@ -86,11 +89,17 @@ export function readBookings(
   const faults: Fault[] = [];
 
   for (const {line, cells} of rows) {
-    const {receiver_phone = '', payout_amount = '', currency = ''} = cells;
+    const {
+      receiver_phone = '',
+      weight_kg = '',
+      payout_amount = '',
+      currency = '',
+    } = cells;
     const {data, error} = bookingSchema.safeParse({
       ...cells,
       // People type an apostrophe first to keep a spreadsheet from eating the plus.
       receiver_phone: toE164(receiver_phone.replace(/^'/, ''), phoneCountry),
+      weight_kg: weight_kg.replace(/\s*kg$/i, ''),
       payout_amount: withoutCurrencySign(payout_amount, currency),
     });
     if (data) {

@@ -31,7 +31,7 @@ const numberText = z
 
 const decimal = z
   .string()
-  .regex(/^[+-]?(\d+([.,]\d+)?|[.,]\d+)$/, 'must be a number')
+  .regex(/^[+-]?(\d+([.,]\d+)?|[.,]\d+)(e[+-]?\d{1,2})?$/i, 'must be a number')
   .transform(typed => Number(typed.replace(',', '.')));
 
 /** Degrees never reach a thousand, so a comma or a dot is always the decimal mark. */

@@ -103,7 +103,7 @@ export function readSheet(
   columns: string[],
   optionalColumns: string[],
 ): {rows: SheetRow[]; ignoredColumns: string[]} {
-  const lines = csv.split(/\r\n?|\n/);
+  const lines = csv.normalize().split(/\r\n?|\n/);
   const {titleLines, delimiter} = findHeader(lines, columns);
   // The title is blanked rather than cut, so that line numbers stay the file's.
   const withoutTitle = lines.fill('', 0, titleLines).join('\n');
