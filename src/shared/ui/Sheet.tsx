@@ -7,7 +7,7 @@ import {Portal} from '@gorhom/portal';
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, type PropsWithChildren, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Keyboard, StyleSheet, View} from 'react-native';
+import {BackHandler, Keyboard, Platform, StyleSheet, View} from 'react-native';
 import {
   configureReanimatedLogger,
   ReanimatedLogLevel,
@@ -66,6 +66,9 @@ function OpenSheet({
 
   useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return;
+    }
     const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;

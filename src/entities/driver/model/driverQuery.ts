@@ -11,6 +11,8 @@ export function useDriverQuery(): UseQueryResult<Driver | null> {
   const {api} = useAccount();
   return useQuery({
     queryKey: DRIVER_KEY,
+    // With no profile there is nothing to refetch until this phone has made one.
+    enabled: query => query.state.data !== null,
     staleTime: Infinity,
     queryFn: () =>
       api(driverSchema, {url: '/drivers/me'}).catch((error: unknown) => {
