@@ -132,7 +132,7 @@ export class PreviewUser {
 
   pullOfferRight(): Promise<void> {
     return this.drag(
-      this.text(/away · \d+ min/),
+      this.text(/away · \d+\smin/),
       [20, 60, 100, 150].map(x => ({x, y: 0})),
     );
   }

@@ -45,9 +45,9 @@ describe('formats', () => {
   });
 
   test.each([
-    ['en-GB', 44, '40 m'],
-    ['en-GB', 998, '1 km'],
-    ['ru-RU', 1240, '1,2 км'],
+    ['en-GB', 44, '40\u00a0m'],
+    ['en-GB', 998, '1\u00a0km'],
+    ['ru-RU', 1240, '1,2\u00a0км'],
   ])('a distance in %s: %i m', (locale, metres, text) => {
     expect(formatFor(locale).distance(metres)).toBe(text);
   });

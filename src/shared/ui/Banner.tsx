@@ -36,12 +36,21 @@ export function Banner({
       ]}>
       <BannerIcon size={20} color={color} />
       <View style={[styles.message, action && styles.withAction]}>
-        <Text role="alert" aria-live="polite" variant="label" color={color}>
+        <Text
+          role="alert"
+          aria-live="polite"
+          variant="label"
+          color={color}
+          maxFontSizeMultiplier={1.5}>
           {text}
         </Text>
         {action && (
           <Touchable label={action.label} onPress={action.onPress}>
-            <Text variant="label" color={color} style={styles.action}>
+            <Text
+              variant="label"
+              color={color}
+              maxFontSizeMultiplier={1.5}
+              style={styles.action}>
               {action.label}
             </Text>
           </Touchable>

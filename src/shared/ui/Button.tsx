@@ -64,6 +64,7 @@ export function Button({
       <Text
         variant={compact || isLink ? 'strong' : 'button'}
         color={text}
+        maxFontSizeMultiplier={1.5}
         centered>
         {label}
       </Text>

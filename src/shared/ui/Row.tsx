@@ -1,10 +1,13 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {spacing, useTheme} from '@/shared/theme';
 import {ChevronRightIcon} from './icons';
-import {Fill, Inline} from './layout';
+import {Inline} from './layout';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+
+// With large text, `trailing` drops to a line of its own before words have to break.
+const NARROWEST_TEXT = 96;
 
 interface RowProps {
   title: string;
@@ -19,13 +22,14 @@ export function Row({
   leading,
   trailing,
 }: RowProps): ReactElement {
+  const {fontScale} = useWindowDimensions();
   return (
     <Inline style={styles.row}>
       {leading}
-      <Fill>
+      <View style={[styles.words, {flexBasis: NARROWEST_TEXT * fontScale}]}>
         <Text variant="strong">{title}</Text>
         {caption ? <Text variant="caption">{caption}</Text> : null}
-      </Fill>
+      </View>
       {trailing}
     </Inline>
   );
@@ -59,4 +63,7 @@ export function LinkRow({
   );
 }
 
-const styles = StyleSheet.create({row: {gap: spacing.gap}});
+const styles = StyleSheet.create({
+  row: {flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: spacing.gap},
+  words: {flexGrow: 1, flexShrink: 1},
+});

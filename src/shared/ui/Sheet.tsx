@@ -2,12 +2,25 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import {Portal} from '@gorhom/portal';
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, type PropsWithChildren, type ReactElement} from 'react';
+import {
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Keyboard, Platform, StyleSheet, View} from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import {
   configureReanimatedLogger,
   ReanimatedLogLevel,
@@ -45,6 +58,28 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
       accessibilityLabel={t('common.close')}
       accessibilityHint={t('common.close')}
     />
+  );
+}
+
+/** When the keyboard shortens a sheet, this keeps its end in view, where the field and the buttons are. */
+function Scrolling({children}: PropsWithChildren): ReactElement {
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  const height = useRef(0);
+
+  function onLayout({nativeEvent: {layout}}: LayoutChangeEvent): void {
+    if (layout.height < height.current) {
+      scroller.current?.scrollToEnd({animated: false});
+    }
+    height.current = layout.height;
+  }
+
+  return (
+    <BottomSheetScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      onLayout={onLayout}>
+      {children}
+    </BottomSheetScrollView>
   );
 }
 
@@ -98,10 +133,12 @@ function OpenSheet({
       <View
         aria-modal
         onAccessibilityEscape={onClose}
-        style={StyleSheet.absoluteFill}>
+        style={[StyleSheet.absoluteFill, styles.overlay]}>
         <BottomSheet
           accessible={false}
           enablePanDownToClose
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           enableDynamicSizing={!tall}
           snapPoints={tall ? TALL : undefined}
           topInset={insets.top}
@@ -109,13 +146,7 @@ function OpenSheet({
           backdropComponent={Backdrop}
           backgroundStyle={styles.background}
           handleIndicatorStyle={styles.handle}>
-          {tall ? (
-            content
-          ) : (
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              {content}
-            </BottomSheetScrollView>
-          )}
+          {tall ? content : <Scrolling>{content}</Scrolling>}
         </BottomSheet>
       </View>
     </Portal>
@@ -123,6 +154,7 @@ function OpenSheet({
 }
 
 const useStyles = themedStyles(colors => ({
+  overlay: {overflow: 'hidden'},
   background: {
     borderRadius: 0,
     borderTopLeftRadius: radii.sheet,

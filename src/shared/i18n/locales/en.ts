@@ -23,10 +23,10 @@ export const en = {
       'The steps and signatures that you confirmed are still on this phone.',
   },
   units: {
-    metres: '{{value}} m',
-    kilometres: '{{value}} km',
-    kilograms: '{{value}} kg',
-    minutes: '{{value}} min',
+    metres: '{{value}}\u00a0m',
+    kilometres: '{{value}}\u00a0km',
+    kilograms: '{{value}}\u00a0kg',
+    minutes: '{{value}}\u00a0min',
     away: '{{distance}} away',
   },
   errors: {

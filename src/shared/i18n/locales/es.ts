@@ -26,10 +26,10 @@ export const es: Translation<'many'> = {
       'Los pasos y las firmas que confirmaste siguen en este teléfono.',
   },
   units: {
-    metres: '{{value}} m',
-    kilometres: '{{value}} km',
-    kilograms: '{{value}} kg',
-    minutes: '{{value}} min',
+    metres: '{{value}}\u00a0m',
+    kilometres: '{{value}}\u00a0km',
+    kilograms: '{{value}}\u00a0kg',
+    minutes: '{{value}}\u00a0min',
     away: 'a {{distance}}',
   },
   errors: {

@@ -25,10 +25,10 @@ export const ru: Translation<'few' | 'many'> = {
     crashHint: 'Подтверждённые шаги и подписи остались на этом телефоне.',
   },
   units: {
-    metres: '{{value}} м',
-    kilometres: '{{value}} км',
-    kilograms: '{{value}} кг',
-    minutes: '{{value}} мин',
+    metres: '{{value}}\u00a0м',
+    kilometres: '{{value}}\u00a0км',
+    kilograms: '{{value}}\u00a0кг',
+    minutes: '{{value}}\u00a0мин',
     away: '{{distance}} от вас',
   },
   errors: {
