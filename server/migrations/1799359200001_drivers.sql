@@ -86,6 +86,9 @@ BEGIN
     IF NEW.status = 'approved' AND NOT EXISTS (SELECT FROM vehicles WHERE driver_id = NEW.id) THEN
       PERFORM refuse('vehicle_required', 'A driver without a vehicle cannot be approved.');
     END IF;
+    IF NEW.status IN ('pending', 'rejected') AND EXISTS (SELECT FROM active_orders WHERE driver_id = NEW.id) THEN
+      PERFORM refuse('has_active_jobs', 'This driver holds jobs. Suspend them instead, which lets them finish.');
+    END IF;
     IF NEW.status = 'pending' THEN
       NEW.submitted_at := now();
     END IF;

@@ -38,6 +38,9 @@ BEGIN
     AND (OLD.status, NEW.status) IS DISTINCT FROM ('offered', 'accepted') THEN
     PERFORM refuse('driver_is_fixed', 'An order gets its driver once, by being accepted. Cancel it and book it again.');
   END IF;
+  IF OLD.driver_id IS NOT NULL AND NEW.pickup_point_id <> OLD.pickup_point_id THEN
+    PERFORM refuse('pickup_is_fixed', 'An accepted order keeps its pickup point. Cancel it and book it again.');
+  END IF;
 
   IF NEW.status = 'failed' THEN
     IF coalesce(NEW.status_reason, '') NOT IN ('receiver_absent', 'wrong_address', 'damaged', 'other') THEN
@@ -151,3 +154,16 @@ END $$;
 
 CREATE TRIGGER guard AFTER INSERT OR UPDATE ON vehicles
 FOR EACH ROW EXECUTE FUNCTION guard_vehicle();
+
+-- A phone with no network measures its arrival from where the point was. Moving
+-- it would get that arrival refused, and strand the signature queued behind it.
+CREATE FUNCTION guard_pickup_move() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF EXISTS (SELECT FROM active_orders WHERE pickup_point_id = NEW.id AND status = 'accepted') THEN
+    PERFORM refuse('driver_on_the_way', 'A driver is on the way to this pickup point. Move it once they have arrived, or cancel their orders first.');
+  END IF;
+  RETURN NEW;
+END $$;
+
+CREATE TRIGGER guard BEFORE UPDATE ON pickup_points
+FOR EACH ROW WHEN ((NEW.lat, NEW.lng) <> (OLD.lat, OLD.lng)) EXECUTE FUNCTION guard_pickup_move();

@@ -13,6 +13,7 @@ import {
   aJob,
   anOffer,
   anOrder,
+  aPickup,
   book,
   report,
   setOrderStatus,
@@ -133,6 +134,27 @@ describe('plain SQL on an order', () => {
     });
   });
 
+  test('cannot send its driver to another pickup point', async () => {
+    const job = await aJob(await anOnlineDriver());
+
+    await expect(
+      sql('UPDATE orders SET pickup_point_id = $2 WHERE id = $1', [
+        job.id,
+        (await aPickup()).id,
+      ]),
+    ).rejects.toThrow('keeps its pickup point');
+  });
+
+  test('cannot move its pickup point while the driver is on the way', async () => {
+    const job = await aJob(await anOnlineDriver());
+
+    await expect(
+      sql('UPDATE pickup_points SET lat = 53 WHERE id = $1', [
+        job.pickup_point_id,
+      ]),
+    ).rejects.toThrow('on the way');
+  });
+
   test('may write the phone and currency as people do', async () => {
     expect(
       await anOrder({receiver_phone: '+49 (0)30 23125-142', currency: 'eur'}),
@@ -173,6 +195,15 @@ describe('plain SQL on a driver', () => {
     await expect(setDriverStatus(driver, 'approved')).rejects.toThrow(
       'without a vehicle',
     );
+  });
+
+  test('cannot reject one who holds a parcel, which would hide it from them', async () => {
+    const driver = await anOnlineDriver();
+    await aJob(driver, {status: 'picked_up'});
+
+    await expect(
+      setDriverStatus(driver, 'rejected', 'Licence expired'),
+    ).rejects.toThrow('Suspend them instead');
   });
 
   test('cannot reject one without a reason', async () => {
