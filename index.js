@@ -1,3 +1,4 @@
+import {createElement} from 'react';
 import {AppRegistry} from 'react-native';
 import {App} from '@/app/App';
 import {createPhoneServices} from '@/platform/phoneServices';
@@ -10,4 +11,4 @@ const services = createPhoneServices({
   mapKey: process.env.YANDEX_MAPKIT_KEY,
 });
 
-AppRegistry.registerComponent(name, () => () => <App services={services} />);
+AppRegistry.registerComponent(name, () => () => createElement(App, {services}));

@@ -30,4 +30,3 @@ export const verifyReplySchema = z.object({
   token: z.string(),
   driver: driverSchema.nullable(),
 });
-export type VerifyReply = z.infer<typeof verifyReplySchema>;

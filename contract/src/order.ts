@@ -42,7 +42,6 @@ export function isActive(status: OrderStatus): boolean {
 }
 
 export const parcelSizeSchema = z.enum(['s', 'm', 'l', 'xl']);
-export type ParcelSize = z.infer<typeof parcelSizeSchema>;
 
 export const pickupPointSchema = pointSchema.extend({
   id: idSchema,

@@ -44,10 +44,8 @@ export const statusReportSchema = z.discriminatedUnion(
   ],
   'must be at_pickup, picked_up or failed; a delivery is made by sending its signature',
 );
-export type StatusReport = z.infer<typeof statusReportSchema>;
 
 export const signatureReportSchema = stampSchema.extend({
   receiverName: receiverNameSchema,
   pngBase64: z.base64('must be base64'),
 });
-export type SignatureReport = z.infer<typeof signatureReportSchema>;

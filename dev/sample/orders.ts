@@ -1,7 +1,7 @@
 import type {Point} from '@waybill/contract';
 import {onlyRow, type Query} from '../../server/src/database/database';
 
-const BOOKING_PAUSE_MS = 15_000;
+const BOOKING_PAUSE_MS = 8000;
 
 // `north` and `east` are degrees from the driver, so that the samples work wherever a real phone is.
 const PICKUPS = [

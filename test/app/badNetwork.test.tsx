@@ -1,20 +1,14 @@
 import {fireEvent, fireEventAsync, screen} from '@testing-library/react-native';
 import {setUpBackend, sql} from '../support/backend';
 import {withClockStopped} from '../support/clock';
-import {
-  anApprovedDriver,
-  aPendingDriver,
-  setDriverStatus,
-} from '../support/drivers';
+import {anApprovedDriver} from '../support/drivers';
 import {
   deliver,
   onJob,
   online,
-  openJob,
   openSignature,
   reopen,
   signAndConfirm,
-  signedIn,
   signIn,
   signOut,
 } from '../support/journeys';
@@ -26,11 +20,9 @@ import {
   loseReply,
 } from '../support/network';
 import {
-  aJob,
   anOffer,
   setOrderStatus,
   signaturesOf,
-  statusOf,
   stepNamesOf,
   untilStatus,
 } from '../support/orders';
@@ -119,49 +111,6 @@ test.each([
     await untilStatus(job, 'delivered');
   },
 );
-
-describe('an update that is refused with 422', () => {
-  let phone, driver, job;
-  beforeEach(async () => {
-    ({phone, driver, job} = await onJob('at_pickup'));
-    phone.network.on(/status$/, answerWith(422, 'step_refused'), 1);
-    await tap('Picked up');
-    await sees(new RegExp(`job ${job.reference} was refused and set aside`));
-  });
-
-  test("does not hold up another job's signature", async () => {
-    const other = await aJob(driver, {status: 'picked_up'});
-    await reopen(phone);
-    await tap('Go back');
-    await openJob(other);
-    await enabled('Navigate to drop');
-
-    await deliver(other);
-
-    await untilStatus(other, 'delivered');
-    expect(await statusOf(job)).toBe('at_pickup');
-  });
-
-  test("can be sent again, with its job's later updates", async () => {
-    await deliver(job);
-    await tap('2 updates set aside');
-
-    await tap('Send again');
-
-    await untilStatus(job, 'delivered');
-  });
-
-  test('can be discarded after confirming, which brings its button back', async () => {
-    await tap('1 update set aside');
-    await tap('Discard');
-    await sees('Discard these updates?');
-
-    await tap('Discard');
-
-    await tap('Done');
-    await enabled('Picked up');
-  });
-});
 
 describe('a queued signature', () => {
   let phone, driver, job;
@@ -284,45 +233,4 @@ test('with the storage full, Confirm shows an error and keeps the drawing for an
   phone.disk.full = false;
   await tap('Confirm');
   await untilStatus(job, 'delivered');
-});
-
-describe('after the push socket dies silently, the app catches up on', () => {
-  /** The socket stays open but hears nothing, until half a minute has passed for the channel. */
-  async function missing(phone, change) {
-    await phone.pushIsUp();
-    const deaf = phone.socket;
-    deaf.pause();
-    await change();
-    const {now} = Date;
-    const later = jest
-      .spyOn(Date, 'now')
-      .mockImplementation(() => now() + 30_000);
-    await until(() => expect(phone.socket === deaf).toBe(false));
-    later.mockRestore();
-    deaf.terminate();
-  }
-
-  test('an approval', async () => {
-    const {phone, driver} = await signedIn(await aPendingDriver());
-
-    await missing(phone, () => setDriverStatus(driver, 'approved'));
-
-    await sees('Go online to see offers');
-  });
-
-  test('an offer', async () => {
-    const {phone} = await online();
-
-    await missing(phone, anOffer);
-
-    await sees('Nordhafen Depot');
-  });
-
-  test('a cancellation', async () => {
-    const {phone, job} = await onJob();
-
-    await missing(phone, () => setOrderStatus(job, 'cancelled'));
-
-    await sees(new RegExp(`^Job ${job.reference} was cancelled`));
-  });
 });

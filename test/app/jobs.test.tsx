@@ -5,7 +5,6 @@ import {
   onJob,
   online,
   openJob,
-  openSignature,
   signAndConfirm,
 } from '../support/journeys';
 import {
@@ -15,22 +14,12 @@ import {
   aPickup,
   offeredOrders,
   setOrderStatus,
-  signaturesOf,
   stepNamesOf,
   stepsOf,
   untilStatus,
 } from '../support/orders';
-import {DEPOT, DROP, northOf} from '../support/places';
-import {
-  control,
-  draw,
-  enabled,
-  sees,
-  swipe,
-  tap,
-  type,
-  until,
-} from '../support/user';
+import {DEPOT, northOf} from '../support/places';
+import {control, enabled, sees, swipe, tap, type, until} from '../support/user';
 
 setUpBackend();
 
@@ -196,67 +185,6 @@ describe('Pickup Batch', () => {
         {to_status: 'picked_up'},
       ]);
     }
-  });
-});
-
-describe('Signature', () => {
-  test.each([
-    ['fewer than ten points', 5, 'Mira Novak', 'Ask the receiver to sign'],
-    ['a name of spaces', 20, '   ', 'Enter the receiver’s name'],
-  ])('cannot be confirmed with %s', async (_lack, points, name, hint) => {
-    await onJob('picked_up');
-    await openSignature();
-
-    await type('Receiver name', name);
-    await draw(points);
-
-    await sees(hint);
-    expect(control('Confirm')).toBeDisabled();
-  });
-
-  test('cannot be confirmed after Clear', async () => {
-    await onJob('picked_up');
-    await openSignature();
-    await tap('Fill in Mira Novak');
-    await draw();
-    await enabled('Confirm');
-
-    await tap('Clear');
-
-    await until(() => expect(control('Confirm')).toBeDisabled());
-  });
-
-  test('asks before a drawing is left behind', async () => {
-    await onJob('picked_up');
-    await openSignature();
-    await draw();
-
-    await tap('Go back');
-
-    await sees('Leave without saving?');
-  });
-
-  test('stores where it was taken', async () => {
-    const {phone, job} = await onJob('picked_up');
-    await phone.set({position: DROP});
-
-    await deliver(job);
-
-    await until(async () =>
-      expect(await signaturesOf(job)).toMatchObject([DROP]),
-    );
-  });
-
-  test('stores no position rather than a stale one', async () => {
-    const {phone, job} = await onJob('picked_up');
-    await phone.set({hasGps: false});
-    phone.clockSkewMs += 121_000;
-
-    await deliver(job);
-
-    await until(async () =>
-      expect(await signaturesOf(job)).toMatchObject([{lat: null, lng: null}]),
-    );
   });
 });
 

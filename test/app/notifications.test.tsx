@@ -7,10 +7,13 @@ import {sees, tap, until} from '../support/user';
 
 setUpBackend();
 
-const latestNotification = phone =>
+const notificationAbout = (topic, phone) =>
   until(() => {
-    expect(phone.world().notifications).not.toEqual([]);
-    return phone.world().notifications[0];
+    const shown = phone
+      .world()
+      .notifications.find(each => each.topic === topic);
+    expect(shown).toBeDefined();
+    return shown;
   });
 
 test('an order alerts once, however many rounds it runs', async () => {
@@ -38,7 +41,7 @@ test('a later round alerts a driver who came into range with the screen off', as
 
   const {phone} = await atHome({foreground: false, services: {pushChannel}});
 
-  expect(await latestNotification(phone)).toMatchObject({
+  expect(await notificationAbout('offers', phone)).toMatchObject({
     title: 'New order nearby',
   });
 });
@@ -48,7 +51,9 @@ test("tapping an offer's notification returns to Home", async () => {
   await tap('Profile');
   await anOffer();
 
-  await phone.set({tappedNotification: await latestNotification(phone)});
+  await phone.set({
+    tappedNotification: await notificationAbout('offers', phone),
+  });
 
   await sees('Nordhafen Depot');
 });
@@ -56,7 +61,7 @@ test("tapping an offer's notification returns to Home", async () => {
 test("tapping a cancellation's notification opens Active Jobs from a cold start", async () => {
   const {phone, job} = await onJob();
   await setOrderStatus(job, 'cancelled');
-  const tappedNotification = await latestNotification(phone);
+  const tappedNotification = await notificationAbout('jobs', phone);
   await phone.kill();
   await phone.set({tappedNotification});
 

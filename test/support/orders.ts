@@ -150,3 +150,12 @@ export async function stepNamesOf(order) {
 export function signaturesOf(order) {
   return sql('SELECT * FROM signatures WHERE order_id = $1', [order.id]);
 }
+
+/** Resolves with the new round's expiry. */
+export function untilOfferedAgain(order) {
+  return eventually(async () => {
+    const {offer_expires_at} = await storedOrder(order);
+    expect(Date.parse(offer_expires_at)).toBeGreaterThan(Date.now());
+    return offer_expires_at;
+  });
+}
