@@ -56,6 +56,7 @@ CREATE TABLE drivers (
   CONSTRAINT driver_must_have_name_phone_and_country
     CHECK (deleted_at IS NOT NULL OR num_nulls(full_name, phone, country) = 0)
 );
+CREATE INDEX drivers_pending ON drivers (submitted_at) WHERE status = 'pending';
 
 -- Images live here so that they commit with their row and every server sees them.
 CREATE TABLE images (

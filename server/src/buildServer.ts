@@ -1,7 +1,6 @@
 import Fastify, {LogController} from 'fastify';
 import {validatorCompiler} from 'fastify-type-provider-zod';
 import type {Pool} from 'pg';
-import type {z} from 'zod';
 import {requireSession} from './auth/requireSession';
 import {signInRoutes, signOutRoute} from './auth/routes';
 import {createSessionFinder} from './auth/sessions';
@@ -12,9 +11,10 @@ import {driverRoutes} from './drivers/routes';
 import {vehicleRoute} from './drivers/vehicleRoute';
 import {answerErrors} from './http/answerErrors';
 import {addCommonHeaders} from './http/commonHeaders';
+import {healthRoute} from './http/healthRoute';
 import {logRequests, loggerOptions, type LogTarget} from './http/logging';
 import {serveOpenApi} from './http/openApi';
-import {healthRoute} from './http/healthRoute';
+import {replySerializer} from './http/replySerializer';
 import {jobRoutes} from './jobs/routes';
 import {stepRoutes} from './jobs/stepRoutes';
 import {createBackground} from './lib/background';
@@ -64,12 +64,7 @@ export async function buildServer({
   };
 
   server.setValidatorCompiler(validatorCompiler);
-  // Parsing drops what the contract does not name. The library's serializer encodes, which walks a reply twice.
-  server.setSerializerCompiler<z.ZodType>(
-    ({schema}) =>
-      reply =>
-        JSON.stringify(schema.parse(reply)),
-  );
+  server.setSerializerCompiler(replySerializer);
   server.setErrorHandler(answerErrors);
   server.setNotFoundHandler((_request, reply) =>
     reply

@@ -3,7 +3,7 @@ import {useEffect} from 'react';
 import type {Routes} from '@/shared/navigation/routes';
 import {useServices} from '@/shared/runtime/runtime';
 
-/** Pass null until the navigator is ready, or the tap that launched the app would be lost. */
+/** Pass null until the navigator is ready: it ignores what it is told before then. */
 export function useNotificationTaps(
   navigation: NavigationContainerRef<Routes> | null,
 ): void {
