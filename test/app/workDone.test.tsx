@@ -119,7 +119,7 @@ test('300 bookings at once cause at most two alerts and two refetches', async ()
   ).toBeLessThanOrEqual(2);
 });
 
-test('an idle hour online, launch included, makes at most 20 requests beside pings', async () => {
+test('an idle hour online, launch included, makes at most 14 requests beside pings', async () => {
   const services = {};
   const {phone} = await online({services});
   await phone.kill();
@@ -141,6 +141,6 @@ test('an idle hour online, launch included, makes at most 20 requests beside pin
 
   expect(phone.network.sent(/pings/).length).toBeGreaterThan(100);
   expect(phone.network.sent(/^(?!POST \/pings)/).length).toBeLessThanOrEqual(
-    20,
+    14,
   );
 });
