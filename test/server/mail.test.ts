@@ -12,11 +12,11 @@ beforeEach(async () => {
   driver = await aPendingDriver();
 });
 
-const receivesOnly = mail =>
+const receivesOnly = (...mails) =>
   eventually(() =>
     expect(
       backend.inbox.mails.filter(({to}) => to === driver.email),
-    ).toMatchObject([mail]),
+    ).toMatchObject(mails),
   );
 
 describe('a decision', () => {
@@ -30,6 +30,19 @@ describe('a decision', () => {
     await setDriverStatus(driver, 'rejected', 'Blurred photo');
 
     await receivesOnly({text: expect.stringContaining('Blurred photo')});
+  });
+
+  test('does not overtake an earlier one that was postponed', async () => {
+    await sql(`
+      UPDATE drivers SET status = 'rejected', rejection_reason = 'Blurred' WHERE id = '${driver.id}';
+      UPDATE mail_outbox SET send_after = now() + interval '2 seconds'`);
+
+    await setDriverStatus(driver, 'approved');
+
+    await receivesOnly(
+      {text: expect.stringContaining('rejected')},
+      {text: expect.stringContaining('approved')},
+    );
   });
 
   test('is emailed later when the mail server is down', async () => {

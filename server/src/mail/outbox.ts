@@ -9,7 +9,9 @@ async function claimNextMail(
   const [mail] = await query<Mail & {id: string}>(
     `UPDATE mail_outbox SET attempts = attempts + 1, send_after = now() + interval '2 minutes'
      WHERE id = (
-       SELECT id FROM mail_outbox WHERE send_after <= now()
+       SELECT id FROM mail_outbox
+       -- Each driver's oldest, or a postponed rejection could arrive after the approval that followed it.
+       WHERE id IN (SELECT min(id) FROM mail_outbox GROUP BY account_id) AND send_after <= now()
        ORDER BY id LIMIT 1 FOR UPDATE SKIP LOCKED
      )
      RETURNING id, subject, body AS text,
