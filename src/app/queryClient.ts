@@ -13,7 +13,7 @@ export function createQueryClient(): QueryClient {
         refetchInterval: query => query.state.status === 'error' && RETRY_MS,
       },
       // By default a mutation waits for the network and fires later, which an accept must never do.
-      mutations: {networkMode: 'always', gcTime: 0},
+      mutations: {networkMode: 'always', gcTime: 1000},
     },
   });
 }
